@@ -1,0 +1,6 @@
+import DayRoute from "../../../components/common/DayRoute";
+import SlideshowScreen from "../../../components/Slideshow/SlideshowScreen";
+
+export default function Route() {
+  return <DayRoute screen={SlideshowScreen} />;
+}

@@ -1,0 +1,26 @@
+import { useWording } from "../../contexts/look";
+import { open, showOnMap } from "../common/navigation";
+import Row from "../Rows/Row";
+import RowGroup from "../Rows/RowGroup";
+
+/** Where an item leads, below any rows that are handed in. */
+export default function ItemLinks({ item, children }) {
+  const { t } = useWording();
+  return (
+    <RowGroup>
+      {children}
+      {item.lat !== null && (
+        <Row
+          icon="map-marker-outline"
+          text={t("item.showOnMap")}
+          onPress={() => showOnMap(item.id)}
+        />
+      )}
+      <Row
+        icon="play-box-outline"
+        text={t("item.playFromHere")}
+        onPress={() => open(`/slideshow/${item.calendarDate}?from=${item.id}`)}
+      />
+    </RowGroup>
+  );
+}

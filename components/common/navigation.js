@@ -1,0 +1,16 @@
+import { router } from "expo-router";
+
+/** A screen that a link opened has nothing behind it. */
+export const goBack = (otherwise = "/") =>
+  router.canGoBack() ? router.back() : router.replace(otherwise);
+
+// `navigate`, unlike `push`, opens only one screen for a double tap.
+export const open = (href) => router.navigate(href);
+
+export const openDay = (day) => open(`/day/${day}`);
+
+export const openItem = (id) => open(`/item/${id}`);
+
+export const showOnMap = (id) => open(`/map?item=${id}`);
+
+export const returnToDay = (day) => router.dismissTo(`/day/${day}`);

@@ -1,0 +1,3 @@
+import { useAppStore } from "../../contexts/services";
+
+export const useSwipes = () => useAppStore("settings", ({ swipes, locked }) => swipes || !locked);
