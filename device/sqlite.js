@@ -1,0 +1,3 @@
+import { openDatabaseAsync } from "expo-sqlite";
+
+export const sqlite = { open: () => openDatabaseAsync("dagsaga.db") };
