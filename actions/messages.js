@@ -11,7 +11,8 @@ export function createMessages({ stores: { messages }, actions }) {
   }
 
   async function report(error, otherwise) {
-    notify(`errors.${await reasonFor(error, otherwise)}`);
+    const key = `errors.${await reasonFor(error, otherwise)}`;
+    messages.setState({ notice: { key, isError: true } });
   }
 
   function answer(isYes) {

@@ -32,7 +32,7 @@ export const MIGRATIONS = [
   CREATE INDEX items_in_order ON media_items (calendarDate, sortTime, takenAt, createdAt, id);
   CREATE INDEX items_by_asset ON media_items (deviceAssetId);
   CREATE INDEX items_by_fingerprint ON media_items (assetTime, assetName);
-  CREATE INDEX items_with_place ON media_items (calendarDate, sortTime, id, lat, lng)
+  CREATE INDEX items_with_place ON media_items (takenAt, id, lat, lng, calendarDate)
     WHERE lat IS NOT NULL;
   CREATE INDEX items_awaiting_place ON media_items (placeTriesLeft, takenAt)
     WHERE placeTriesLeft > 0 AND lat IS NULL AND deviceAssetId IS NOT NULL;

@@ -71,11 +71,11 @@ export const plans = (sql, today, limit) =>
     [today, limit]
   );
 
-/** `[id, lat, lng, day]`, newest first. */
+/** `[id, lat, lng, day]`, the most recently taken first. */
 export const locatedItems = (sql) =>
   readJson(
     sql,
     `SELECT json_group_array(json_array(id, lat, lng, calendarDate))
      FROM (SELECT id, lat, lng, calendarDate FROM media_items WHERE lat IS NOT NULL
-           ORDER BY calendarDate DESC, sortTime DESC)`
+           ORDER BY takenAt DESC)`
   );

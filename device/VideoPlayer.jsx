@@ -10,10 +10,7 @@ export default function VideoPlayer({ uri, findOtherUri, isPaused, onEnd, onErro
   const [isLoaded, setIsLoaded] = useState(false);
   const attempt = useRef("first");
 
-  async function load(source) {
-    await player.replaceAsync(source);
-    setIsLoaded(true);
-  }
+  const load = (source) => player.replaceAsync(source).then(() => setIsLoaded(true));
 
   // One failure can come twice, as a rejection and as a status.
   async function recover() {

@@ -26,6 +26,7 @@ export function wordingFor(language) {
   // `cccc` and `LLLL` are the uninflected forms, which Finnish needs in headings.
   const weekday = (day) => capitalised(formatDay(day, "cccc"));
   const date = (day) => formatDay(day, "PPP");
+  const shortDate = (day) => formatDay(day, t("formats.shortDate"));
   const dayAndMonth = (day) => formatDay(day, t("formats.dayAndMonth"));
   const nearDate = (day, today) =>
     (day.slice(0, 4) === today.slice(0, 4) ? dayAndMonth : date)(day);
@@ -63,7 +64,7 @@ export function wordingFor(language) {
       }
       return first.slice(0, 4) === last.slice(0, 4)
         ? `${dayAndMonth(first)} – ${nearDate(last, today)}`
-        : `${formatDay(first, "PP")} – ${formatDay(last, "PP")}`;
+        : `${shortDate(first)} – ${shortDate(last)}`;
     },
 
     bytes: (count) =>

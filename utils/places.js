@@ -9,7 +9,7 @@ export function placeOf(coordinates) {
 }
 
 /**
- * Gathers `[id, lat, lng, day]` rows, newest first, into places.
+ * Gathers `[id, lat, lng, day]` rows into places.
  * A place takes its id and position from its first row.
  */
 export function groupIntoPlaces(rows) {
@@ -32,12 +32,13 @@ export function groupIntoPlaces(rows) {
     const x = (lng * Math.cos((lat * Math.PI) / 180)) / NEARBY_DEGREES;
     let place = placeNear(x, y);
     if (!place) {
-      place = { id, lat, lng, lastDay: day, itemIds: [] };
+      place = { id, lat, lng, firstDay: day, lastDay: day, itemIds: [] };
       grid.set(squareAt(x, y), { x, y, place });
       places.push(place);
     }
     place.count = place.itemIds.push(id);
-    place.firstDay = day;
+    if (day < place.firstDay) place.firstDay = day;
+    if (day > place.lastDay) place.lastDay = day;
   }
   return places;
 }

@@ -11,17 +11,19 @@ import DayFrame from "./DayFrame";
 import DayNumber from "./DayNumber";
 
 const INSET = 8;
-const SIDE_BAND = 38;
+const SIDE_BAND = 32;
 
 export default function DayCell({ day, cover, width, height }) {
   const wording = useWording();
   const today = useToday();
   const color = useDayColor(day);
 
-  // A low, wide cell has its number beside the picture, which can then be larger.
-  const isFlat = width - SIDE_BAND > height;
   const band = clamp(Math.round(height * 0.32), 21, 30);
-  const side = (isFlat ? height : Math.min(width, height - band)) - INSET;
+  const roomBelow = Math.min(width, height - band);
+  const roomBeside = Math.min(width - SIDE_BAND, height);
+  // A low, wide cell has its number beside the picture, which can then be larger.
+  const isFlat = roomBeside > roomBelow;
+  const side = Math.max(roomBelow, roomBeside) - INSET;
 
   return (
     <Tappable

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { FIRST_DAY } from "../../constants/limits";
 import { spacing } from "../../constants/theme";
-import { useWording } from "../../contexts/look";
+import { useLook } from "../../contexts/look";
 import { useToday } from "../../contexts/services";
 import { lastDay, shiftMonth } from "../../utils/days";
 import { clamp } from "../../utils/lists";
@@ -20,7 +20,7 @@ const YEAR_STEPS = [
 const yearOf = (day) => Number(day.slice(0, 4));
 
 export default function MonthJump({ shown, onChoose, onCancel }) {
-  const wording = useWording();
+  const { wording, textScale } = useLook();
   const last = lastDay(useToday());
   const [year, setYear] = useState(yearOf(shown));
   const stepped = (count) => clamp(year + count, yearOf(FIRST_DAY), yearOf(last));
@@ -52,7 +52,7 @@ export default function MonthJump({ shown, onChoose, onCancel }) {
             label={wording.month(month)}
             disabled={month > last}
             onPress={() => onChoose(month)}
-            style={styles.month}
+            style={[styles.month, { flexBasis: textScale > 1.15 ? "45%" : "30%" }]}
           />
         ))}
       </View>
@@ -63,5 +63,5 @@ export default function MonthJump({ shown, onChoose, onCancel }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.tight },
   step: { flexGrow: 1 },
-  month: { flexGrow: 1, minWidth: "30%", paddingHorizontal: 4 }
+  month: { flexGrow: 1, paddingHorizontal: 4 }
 });

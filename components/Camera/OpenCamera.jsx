@@ -5,6 +5,7 @@ import { colors, radii, spacing, TARGET } from "../../constants/theme";
 import { useLook } from "../../contexts/look";
 import { useActions, useAppStore, useDevice } from "../../contexts/services";
 import { useAccess } from "../../contexts/useAccess";
+import { fitInside } from "../../utils/fitInside";
 import ActionButton from "../common/ActionButton";
 import Banner from "../common/Banner";
 import ElapsedTime from "../common/ElapsedTime";
@@ -15,11 +16,7 @@ import { useShooting } from "./useShooting";
 const SHUTTER = 80;
 
 // iOS crops the photo to the preview's shape, so the preview has the sensor's.
-function previewIn({ width, height }, isWide) {
-  const ratio = isWide ? 4 / 3 : 3 / 4;
-  const fitted = Math.min(width, height * ratio);
-  return { width: fitted, height: fitted / ratio };
-}
+const SENSOR = { upright: { width: 3, height: 4 }, wide: { width: 4, height: 3 } };
 
 export default function OpenCamera() {
   const { wording, isWide } = useLook();
@@ -60,7 +57,7 @@ export default function OpenCamera() {
     <View style={[styles.camera, isWide && styles.row]}>
       <View style={styles.stage} onLayout={onStageLayout}>
         {stage && (
-          <View style={[styles.preview, previewIn(stage, isWide)]}>
+          <View style={[styles.preview, fitInside(stage, SENSOR[isWide ? "wide" : "upright"])]}>
             <Viewfinder
               ref={viewfinder}
               mode={mode}

@@ -53,7 +53,7 @@ export default function PlanCard({ plan, today, onSpeak }) {
             {plan.caption !== "" && (
               <AppText
                 type={isNarrow ? "heading" : "title"}
-                maxScale={1.6}
+                maxScale={isNarrow ? 2 : 1.6}
                 numberOfLines={4}
                 style={isCancelled && styles.crossedOut}
               >

@@ -8,7 +8,7 @@ import Tappable from "../common/Tappable";
 import { useAddTools } from "./useAddTools";
 
 export default function DayTools({ day }) {
-  const { wording, isShort, isNarrow } = useLook();
+  const { wording, isShort, isNarrow, isTablet } = useLook();
   const tool = (name, icon) => ({
     icon,
     testID: name,
@@ -27,7 +27,7 @@ export default function DayTools({ day }) {
       {tools.map(({ icon, text, label = text, ...rest }) => (
         <Tappable key={text} label={label} style={styles.tool} {...rest}>
           <Icon name={icon} />
-          <AppText type={isNarrow ? "badge" : "tag"} maxScale={1.5}>
+          <AppText type={isNarrow ? "badge" : "tag"} maxScale={isTablet ? 2 : 1.15}>
             {text}
           </AppText>
         </Tappable>

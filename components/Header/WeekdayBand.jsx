@@ -10,11 +10,12 @@ import { goBack } from "../common/navigation";
 import Tappable from "../common/Tappable";
 
 export default function WeekdayBand({ day }) {
-  const { wording, isShort } = useLook();
+  const { wording, isShort, isNarrow } = useLook();
   const today = useToday();
   const { text: color } = useDayColor(day);
   const sound = useSound();
   const spoken = wording.speakDay(day, today);
+  const date = isNarrow ? wording.nearDate(day, today) : wording.date(day);
 
   return (
     <View style={[styles.band, !isShort && styles.tall]}>
@@ -36,7 +37,7 @@ export default function WeekdayBand({ day }) {
             {wording.weekday(day)}
           </AppText>
           <AppText type="small" color={color} maxScale={1.5} isCentered>
-            {[wording.nearDayName(day, today), wording.date(day)].filter(Boolean).join(" · ")}
+            {[wording.nearDayName(day, today), date].filter(Boolean).join(" · ")}
           </AppText>
         </View>
         <Icon name="volume-high" size={28} color={color} style={styles.icon} />

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { RECORDING_SEC } from "../../constants/limits";
 import { spacing } from "../../constants/theme";
-import { useWording } from "../../contexts/look";
+import { useLook } from "../../contexts/look";
 import { useActions, useAppStore } from "../../contexts/services";
 import { useAccess } from "../../contexts/useAccess";
 import { useKeepAwake } from "../../contexts/useKeepAwake";
@@ -13,7 +13,8 @@ import ElapsedTime from "../common/ElapsedTime";
 import SystemSettingsButton from "../common/SystemSettingsButton";
 
 export default function VoiceControls({ item }) {
-  const { t } = useWording();
+  const { wording, isNarrow } = useLook();
+  const { t } = wording;
   const { recording, messages } = useActions();
   const sound = useSound();
   const take = useAppStore("work", (work) =>
@@ -62,7 +63,7 @@ export default function VoiceControls({ item }) {
           <>
             <ActionButton
               icon={sound.isSounding ? "stop" : "play"}
-              text={duration(Math.ceil(item.audioDurationSec))}
+              text={isNarrow ? undefined : duration(Math.ceil(item.audioDurationSec))}
               label={t(sound.isSounding ? "voice.stop" : "voice.play")}
               onPress={sound.isSounding ? sound.stop : () => sound.playRecording(item)}
               style={styles.beside}

@@ -47,7 +47,7 @@ export default function Keypad({ prompt, message, disabled, extraKey, onCode }) 
   return (
     <ScrollView contentContainerStyle={[styles.page, isWide && styles.wide]}>
       <View style={styles.question}>
-        {!isShort && <Emblem icon="lock-outline" size={88} />}
+        {!isShort && <Emblem icon="lock-outline" />}
         <AppText type="title" maxScale={1.4} isCentered>
           {prompt}
         </AppText>

@@ -7,17 +7,21 @@ import { groupBy } from "../../utils/lists";
 import ChoiceRow from "../Rows/ChoiceRow";
 import RowGroup from "../Rows/RowGroup";
 
+const newestFirst = ([one], [other]) => (one < other ? 1 : -1);
+
 /** Offers only the months that have a place. The empty month means all. */
 export default function MonthFilter({ rows, month, onChange }) {
   const wording = useWording();
   const options = useMemo(
     () => [
       { value: "", text: wording.t("map.allMonths"), detail: wording.pictures(rows.length) },
-      ...[...groupBy(rows, ([, , , day]) => monthOf(day))].map(([value, group]) => ({
-        value,
-        text: wording.month(value),
-        detail: wording.pictures(group.length)
-      }))
+      ...[...groupBy(rows, ([, , , day]) => monthOf(day))]
+        .sort(newestFirst)
+        .map(([value, group]) => ({
+          value,
+          text: wording.month(value),
+          detail: wording.pictures(group.length)
+        }))
     ],
     [rows, wording]
   );

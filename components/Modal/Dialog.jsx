@@ -3,8 +3,9 @@ import Modal from "react-native-modal";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, spacing } from "../../constants/theme";
 import { useLook } from "../../contexts/look";
-import ActionButton from "../common/ActionButton";
+import { useAppStore } from "../../contexts/services";
 import AppText from "../common/AppText";
+import Banner from "../common/Banner";
 import ButtonRow from "../common/ButtonRow";
 
 const FADE_MS = 120;
@@ -21,6 +22,8 @@ export default function Dialog({
 }) {
   const { wording, width, height, isMotionReduced } = useLook();
   const { top, bottom } = useSafeAreaInsets();
+  // A notice lies behind the dialog, which may cover it.
+  const failure = useAppStore("messages", ({ notice }) => notice?.isError && notice.key);
   // The library reads zero as its default.
   const fadeMs = isMotionReduced ? 1 : FADE_MS;
 
@@ -52,16 +55,18 @@ export default function Dialog({
           <AppText type="title" role="heading" maxScale={1.3} isCentered>
             {title}
           </AppText>
+          {failure && <Banner icon="alert-circle-outline" text={wording.t(failure)} />}
           {children}
         </ScrollView>
-        <ButtonRow style={styles.buttons}>
-          <ActionButton
-            tone="chip"
-            text={cancelText ?? wording.t("common.cancel")}
-            onPress={onCancel}
-          />
-          {confirm && <ActionButton tone="main" testID="confirm" {...confirm} />}
-        </ButtonRow>
+        <ButtonRow
+          first={{
+            tone: "chip",
+            text: cancelText ?? wording.t("common.cancel"),
+            onPress: onCancel
+          }}
+          second={confirm && { tone: "main", testID: "confirm", ...confirm }}
+          style={styles.buttons}
+        />
       </View>
     </Modal>
   );

@@ -17,7 +17,7 @@ export default function Notice({ notice }) {
   const { screen } = useDevice();
   const { top } = useSafeAreaInsets();
   const text = t(notice.key, notice.values);
-  const isError = notice.key.startsWith("errors.");
+  const { isError } = notice;
 
   useEffect(() => {
     screen.announce(text);

@@ -1,10 +1,12 @@
 import { Image } from "expo-image";
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors, radii } from "../../constants/theme";
+import { radii } from "../../constants/theme";
 import { useWording } from "../../contexts/look";
 import { useAppStore, useDevice } from "../../contexts/services";
 import { useOriginal } from "../../contexts/useOriginal";
+import { fitInside } from "../../utils/fitInside";
+import { useSize } from "../common/useSize";
 import CancelledCross from "./CancelledCross";
 import PictureProblem from "./PictureProblem";
 import Thumbnail from "./Thumbnail";
@@ -15,6 +17,8 @@ export default function FullPicture({ item, soundOwner, style }) {
   const { VideoPlayer, library } = useDevice();
   const { uri, asset, problem, onLoad, onError } = useOriginal(item);
   const [loadedUri, setLoadedUri] = useState(null);
+  const [room, onLayout] = useSize();
+  const [shape, setShape] = useState(null);
   const video = useAppStore("playback", ({ owner, video: playing }) =>
     owner === soundOwner && playing?.itemId === item.id ? playing : null
   );
@@ -35,50 +39,65 @@ export default function FullPicture({ item, soundOwner, style }) {
       role="img"
       aria-label={label.filter(Boolean).join(", ")}
       accessibilityLanguage={wording.language}
-      style={[styles.frame, style]}
+      onLayout={onLayout}
+      style={[styles.room, style]}
     >
-      {hasNothing && <PictureProblem problem={problem} hasText />}
-      {!hasNothing && loadedUri !== uri && !(video && uri) && (
-        <Thumbnail
-          item={{ ...item, cancelled: 0, missing: 0 }}
-          isLarge
-          fit="contain"
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-      {uri && item.kind === "photo" && (
-        <Image
-          source={uri}
-          contentFit="contain"
-          cachePolicy="none"
-          loading="eager"
-          draggable={false}
-          accessibilityLabel=""
-          onLoad={onLoad}
-          onDisplay={() => setLoadedUri(uri)}
-          onError={onError}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-      {uri && video && (
-        <VideoPlayer
-          key={video.take}
-          uri={uri}
-          findOtherUri={asset && (() => library.videoFileOf(asset.id))}
-          isPaused={isPaused}
-          onEnd={() => {
-            onLoad();
-            video.onEnd();
-          }}
-          onError={onError}
-        />
-      )}
-      {item.cancelled === 1 && <CancelledCross />}
-      {problem && !hasNothing && <PictureProblem problem={problem} hasText isNote />}
+      <View style={[styles.frame, room && shape && !hasNothing && fitInside(room, shape)]}>
+        {hasNothing && <PictureProblem problem={problem} hasText />}
+        {!hasNothing && loadedUri !== uri && !(video && uri) && (
+          <Thumbnail
+            item={{ ...item, cancelled: 0, missing: 0 }}
+            isLarge
+            fit="contain"
+            onLoad={({ source }) => setShape((known) => known ?? source)}
+            style={styles.preview}
+          />
+        )}
+        {uri && item.kind === "photo" && (
+          <Image
+            source={uri}
+            contentFit="contain"
+            cachePolicy="none"
+            loading="eager"
+            draggable={false}
+            accessibilityLabel=""
+            onLoad={({ source }) => {
+              setShape(source);
+              onLoad();
+            }}
+            onDisplay={() => setLoadedUri(uri)}
+            onError={onError}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        {uri && video && (
+          <VideoPlayer
+            key={video.take}
+            uri={uri}
+            findOtherUri={asset && (() => library.videoFileOf(asset.id))}
+            isPaused={isPaused}
+            onEnd={() => {
+              onLoad();
+              video.onEnd();
+            }}
+            onError={onError}
+          />
+        )}
+        {item.cancelled === 1 && <CancelledCross />}
+        {problem && !hasNothing && <PictureProblem problem={problem} hasText isNote />}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: "hidden", borderRadius: radii.tile, backgroundColor: colors.chip }
+  room: { alignItems: "center", justifyContent: "center" },
+  frame: {
+    position: "absolute",
+    width: "100%",
+    height: "100%",
+    overflow: "hidden",
+    borderRadius: radii.tile
+  },
+  preview: { flex: 1, backgroundColor: "transparent" }
 });

@@ -12,7 +12,7 @@ export default function PictureCard({ item, children, ...rest }) {
   const { width, isTablet, textScale } = useLook();
   const side = PICTURE[isTablet ? "tablet" : "phone"];
   const isRow = width / textScale > ROOM_FOR_A_ROW;
-  const picture = { width: isRow ? side : "100%", minHeight: side };
+  const picture = isRow ? { width: side, minHeight: side } : { width: "100%", aspectRatio: 4 / 3 };
 
   return (
     <Tappable style={[styles.card, isRow && styles.row]} {...rest}>

@@ -9,7 +9,7 @@ import PictureProblem from "./PictureProblem";
 import ThumbnailRequest from "./ThumbnailRequest";
 
 /** Lists reuse this for other items, so all of its state says which picture it is about. */
-export default function Thumbnail({ item, isLarge, fit = "cover", style }) {
+export default function Thumbnail({ item, isLarge, fit = "cover", onLoad, style }) {
   const { files } = useDevice();
   const access = useAppStore("access", ({ library }) => library);
   const [answer, setAnswer] = useState(null);
@@ -38,6 +38,7 @@ export default function Thumbnail({ item, isLarge, fit = "cover", style }) {
           loading="eager"
           draggable={false}
           accessibilityLabel=""
+          onLoad={onLoad}
           onError={() => setBrokenUri(uri)}
           style={StyleSheet.absoluteFill}
         />

@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.snug
   },
   tight: { gap: spacing.tight, padding: 10, paddingTop: spacing.tight },
-  upright: { flexDirection: "column", width: 120, paddingLeft: 0 },
+  upright: { flexDirection: "column", width: "14%", paddingLeft: 0, paddingBottom: 6 },
   control: { flex: 1 },
   tall: { minHeight: 84 }
 });

@@ -55,13 +55,12 @@ export default function SlideshowScreen({ day }) {
   const header = (
     <SlideshowBand day={day} number={Math.min(index + 1, count)} count={count} onClose={close} />
   );
-  const isLow = isWide && isShort;
 
   return (
     <Screen header={header} dayColor={useDayColor(day)}>
       {ids?.length === 0 && <EmptyState icon="image-outline" title={wording.t("day.empty")} />}
       {count > 0 && (
-        <View style={[styles.fill, isLow && styles.row]}>
+        <View style={[styles.fill, isWide && styles.row]}>
           <View style={styles.fill}>
             {!isShort && <PositionDots count={count} index={index} item={item} />}
             <Pager
@@ -81,7 +80,7 @@ export default function SlideshowScreen({ day }) {
             )}
           </View>
           <SlideControls
-            isUpright={isLow}
+            isUpright={isWide}
             isPaused={telling.isPaused}
             onPrevious={index > 0 && (() => goTo(index - 1))}
             onReplay={!isAtEnd && telling.replay}

@@ -29,6 +29,7 @@ export default function SpokenCaption({ item: { caption, cancelled }, soundOwner
         )}
         <AppText
           type="slide"
+          maxScale={isShort ? 1.4 : undefined}
           color={colors.ink}
           isCentered
           style={cancelled === 1 && styles.crossedOut}

@@ -1,17 +1,21 @@
-import { Children } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
+import { useLook } from "../../contexts/look";
+import ActionButton from "./ActionButton";
 
-/** Equal buttons side by side, or one above the other when their words need the room. */
-export default function ButtonRow({ style, children }) {
+const NARROWEST = 120;
+
+/** Equal buttons side by side, or one above the other when large text needs the room. */
+export default function ButtonRow({ first, second, style }) {
+  const share = { flexGrow: 1, flexBasis: NARROWEST * useLook().textScale };
   return (
     <View style={[styles.row, style]}>
-      {Children.map(children, (child) => child && <View style={styles.slot}>{child}</View>)}
+      <ActionButton style={share} {...first} />
+      {second && <ActionButton style={share} {...second} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.snug },
-  slot: { flexGrow: 1, minWidth: "42%", maxWidth: "100%" }
+  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.snug }
 });

@@ -1,17 +1,24 @@
 import { StyleSheet, View } from "react-native";
-import { ProgressBar } from "react-native-paper";
-import { radii } from "../../constants/theme";
-
-const HEIGHT = 8;
+import { colors, radii } from "../../constants/theme";
 
 export default function Progress({ label, share }) {
+  const percent = Math.round(share * 100);
   return (
-    <View style={styles.track}>
-      <ProgressBar aria-label={label} animatedValue={share} style={styles.track} />
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.track, styles.done, { width: `${percent}%` }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { height: HEIGHT, borderRadius: radii.round }
+  track: { height: 8, borderRadius: radii.round, backgroundColor: colors.chip },
+  done: { backgroundColor: colors.main }
 });
