@@ -1,10 +1,10 @@
-import { millisecondsInDay } from "date-fns/constants";
 import { insertItems } from "../database/items";
 import { ignore } from "../utils/async";
 import { fingerprintOf, shapeOf } from "../utils/fingerprint";
 import { newItem } from "../utils/items";
 import { Refusal } from "../utils/Refusal";
 import { releaseAssetIds } from "./importing/releaseAssetIds";
+import { windowAround } from "./importing/windows";
 import { supporterAction } from "./supporterAction";
 
 const NOON = 12 * 60;
@@ -26,10 +26,7 @@ export function createAdding(app) {
       Math.floor(time / 1000) % 60 === second &&
       wallClock(time).day === day &&
       wallClock(time).minute === minute;
-    const around = await device.library.list({
-      from: Date.parse(day) - millisecondsInDay,
-      to: Date.parse(day) + 2 * millisecondsInDay
-    });
+    const around = await device.library.list(windowAround(day));
     const matches = around.filter(
       (asset) =>
         shapeOf(asset) === shapeOf(pick) &&

@@ -4,6 +4,7 @@ import { fingerprintOf } from "../utils/fingerprint";
 import { newItem } from "../utils/items";
 import { Refusal } from "../utils/Refusal";
 import { releaseAssetIds } from "./importing/releaseAssetIds";
+import { windowAround } from "./importing/windows";
 import { supporterAction } from "./supporterAction";
 
 // A video is on the disk twice while it is handed to the library.
@@ -12,11 +13,20 @@ const SHARE_OF_FREE_SPACE = 0.45;
 export function createCapture(app) {
   const { device, database, actions } = app;
 
+  /** The app may have been killed between saving a capture and storing its id. */
+  async function alreadySaved({ takenAt, localUri }) {
+    if (!actions.phone.canReadLibrary()) return null;
+    const assets = await device.library.list(windowAround(takenAt.slice(0, 10)));
+    return assets.find(({ filename }) => localUri === `media/${filename}`);
+  }
+
   /** The app's copy is dropped only once the library's reads back. */
   async function handToLibrary(item) {
     let assetId = item.deviceAssetId;
     if (!assetId) {
-      assetId = await device.library.save(device.files.uriOf(item.localUri), item.kind);
+      assetId =
+        (await alreadySaved(item))?.id ??
+        (await device.library.save(device.files.uriOf(item.localUri), item.kind));
       await database.write((sql) => updateItem(sql, item.id, { deviceAssetId: assetId }));
     }
     const asset = actions.phone.canReadLibrary() && (await device.library.find(assetId));

@@ -68,7 +68,7 @@ export function storePlaces(sql, rows) {
   const columns = ["id", "lat", "lng", "placeTriesLeft"];
   return sql.runAsync(
     `UPDATE media_items SET lat = found.lat, lng = found.lng, placeTriesLeft = found.placeTriesLeft
-     FROM (${unpackRows(columns)}) AS found WHERE media_items.id = found.id`,
+     FROM (${unpackRows(columns)}) AS found WHERE media_items.id = found.id AND media_items.lat IS NULL`,
     [packRows(rows, columns)]
   );
 }

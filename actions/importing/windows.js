@@ -10,6 +10,12 @@ const utcMonthOf = (time) => monthOf(new Date(time).toISOString());
 /** No zone's midnight comes earlier than this. */
 const earliestOn = (day) => Date.parse(day) - millisecondsInDay;
 
+/** Holds the whole of a day, in any zone. */
+export const windowAround = (day) => ({
+  from: earliestOn(day),
+  to: Date.parse(day) + 2 * millisecondsInDay
+});
+
 export const monthWindow = (month) => ({
   from: Date.parse(`${month}-01`),
   to: Date.parse(`${shiftMonth(month, 1)}-01`)

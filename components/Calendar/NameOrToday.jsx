@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { colors } from "../../constants/theme";
 import { useLook } from "../../contexts/look";
-import { useActions, useToday } from "../../contexts/services";
+import { useToday } from "../../contexts/services";
 import ActionButton from "../common/ActionButton";
 import AppText from "../common/AppText";
 import { usePeriod } from "./usePeriod";
@@ -9,10 +9,10 @@ import { usePeriod } from "./usePeriod";
 /** The app's name gives its place to the way back, so that no other control has to move. */
 export default function NameOrToday() {
   const { wording, isShort, textScale } = useLook();
-  const { calendar } = useActions();
+  const period = usePeriod();
   const today = useToday();
 
-  if (usePeriod().holdsToday) {
+  if (period.holdsToday) {
     return (
       <AppText
         type="name"
@@ -30,7 +30,7 @@ export default function NameOrToday() {
       icon="calendar-today-outline"
       text={isShort || textScale > 1.2 ? undefined : wording.t("time.today")}
       label={wording.t("calendar.backToToday")}
-      onPress={() => calendar.show(today)}
+      onPress={() => period.show(today)}
     />
   );
 }
