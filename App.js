@@ -6,8 +6,7 @@ import ErrorScreen from "./components/common/ErrorScreen";
 import AppProvider from "./contexts/AppProvider";
 import LookProvider from "./contexts/LookProvider";
 import { useAppFonts } from "./contexts/useAppFonts";
-
-const routes = require.context("./app");
+import { routes } from "./routes";
 
 preventAutoHideAsync();
 

@@ -60,7 +60,7 @@ module.exports = defineConfig([
     }
   },
   {
-    files: ["App.js", "index.js", ...FOLDERS.map((folder) => `${folder}/**`)],
+    files: ["App.js", "index.js", "routes.js", ...FOLDERS.map((folder) => `${folder}/**`)],
     rules: {
       "no-console": "error",
       "no-restricted-globals": ["error", "__DEV__", "process", ...BROWSER_ONLY],
