@@ -1,5 +1,6 @@
 import { addAssets, allAssets, deleteAssets } from "./photoRoll";
 import { session, state } from "./state";
+import { tryStandIns } from "./tryStandIns";
 
 const SHARED_BY_DEFAULT = 3;
 
@@ -37,5 +38,6 @@ export const controls = (device) => ({
   sharedFiles: () => session.getState().sharedFiles,
   setNextDocument: (nextDocument) => session.setState({ nextDocument }),
   setNextPick: (ids, { withIds = true } = {}) => session.setState({ nextPick: { ids, withIds } }),
+  tryStandIns: (run) => tryStandIns(device, run),
   query: async (sql, params = []) => (await device.sqlite.open()).getAllAsync(sql, params)
 });

@@ -25,8 +25,8 @@ async function photograph(browser, baseURL, walk) {
   await page.clock.install({ time: NOW });
   page.on("domcontentloaded", () => page.addStyleTag({ content: HIDE_DRAWER }));
   await tour(driverFor(page), { language, textScale: Number(textScale) }, async (name) => {
-    // Thumbnails are asked for only after a screen is drawn.
-    await page.waitForTimeout(400);
+    // Ripples fade, and thumbnails are asked for only after a screen is drawn.
+    await page.waitForTimeout(600);
     await page.screenshot({ path: `${folderOf(walk)}/${name}.png` });
   });
   await page.close();

@@ -167,12 +167,11 @@ async function locking(app, stop) {
   await app.back();
 }
 
-/** Waits for pictures to load, and for fades and ripples to end. */
+/** Waits for pictures to load, and for fades to end. */
 const settled = (page) =>
   page.waitForFunction(
     () =>
       [...document.images].every((image) => image.complete) &&
-      !document.querySelector("[data-paper-ripple]") &&
       [...document.querySelectorAll("[role=dialog] [style*=opacity]")].every(({ style }) =>
         ["0", "0.4", "0.5", "1"].includes(style.opacity)
       )
