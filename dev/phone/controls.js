@@ -38,6 +38,7 @@ export const controls = (device) => ({
   sharedFiles: () => session.getState().sharedFiles,
   setNextDocument: (nextDocument) => session.setState({ nextDocument }),
   setNextPick: (ids, { withIds = true } = {}) => session.setState({ nextPick: { ids, withIds } }),
+  putFile: (path, url) => device.files.copyIn(url, path),
   tryStandIns: (run) => tryStandIns(device, run),
   query: async (sql, params = []) => (await device.sqlite.open()).getAllAsync(sql, params)
 });

@@ -2,7 +2,7 @@ import { extensionOf } from "../../utils/items";
 import { placeOf } from "../../utils/places";
 import { chooseAssets } from "./chooseAssets";
 import { addAssets, assetsBetween, assetWithId, changes, urlOf } from "./photoRoll";
-import { state } from "./state";
+import { session, state } from "./state";
 
 function isPermitted(asset) {
   const { access, sharedAssetIds } = state.getState();
@@ -70,7 +70,8 @@ export async function temporaryCopy(asset) {
 }
 
 function watch(onChange) {
-  const listener = () => onChange();
+  // A phone tells an app in the background nothing.
+  const listener = () => session.getState().isInForeground && onChange();
   changes.addEventListener("change", listener);
   return () => changes.removeEventListener("change", listener);
 }
