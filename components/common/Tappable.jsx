@@ -55,6 +55,7 @@ export default function Tappable({
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: TARGET, minHeight: TARGET },
+  // A tap that began on a picture would be lost if the picture were replaced under the finger.
+  target: { minWidth: TARGET, minHeight: TARGET, pointerEvents: "box-only" },
   disabled: { opacity: 0.4 }
 });
