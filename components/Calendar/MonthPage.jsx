@@ -1,12 +1,29 @@
-import { Activity } from "react";
+import { useDeferredValue } from "react";
+import { StyleSheet, View } from "react-native";
+import { InSightContext } from "../../contexts/inSight";
 import { useQuery } from "../../contexts/useQuery";
 import MonthWeeks from "./MonthWeeks";
 
 export default function MonthPage({ month, isShown, size }) {
   const covers = useQuery("covers", `${month}-01`, `${month}-31`);
+  // Out of sight, drawing gives way to taps.
+  const unhurried = useDeferredValue(covers);
+  if (!size || !(isShown || unhurried)) return null;
+
   return (
-    <Activity mode={isShown ? "visible" : "hidden"}>
-      {size && <MonthWeeks month={month} covers={covers} size={size} />}
-    </Activity>
+    <View
+      aria-hidden={!isShown}
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, !isShown && styles.hidden]}
+    >
+      <InSightContext value={isShown}>
+        <MonthWeeks month={month} covers={isShown ? covers : unhurried} size={size} />
+      </InSightContext>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Not `display: none`, under which pictures wouldn't load.
+  hidden: { opacity: 0, visibility: "hidden", pointerEvents: "none" }
+});

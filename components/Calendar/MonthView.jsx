@@ -1,4 +1,3 @@
-import { useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing, TARGET } from "../../constants/theme";
 import { useLook } from "../../contexts/look";
@@ -11,14 +10,13 @@ import WeekdayNames from "./WeekdayNames";
 export default function MonthView({ month }) {
   const { isShort } = useLook();
   const [size, onLayout] = useSize();
-  const settled = useDeferredValue(month, null);
-  const near = settled ? [-1, 0, 1].map((count) => shiftMonth(settled, count)) : [];
+  const pages = [-1, 0, 1].map((count) => shiftMonth(month, count));
 
   return (
     <View style={[styles.view, !isShort && styles.roomy]}>
       <WeekdayNames />
       <View style={[styles.view, { minHeight: weekCountOf(month) * TARGET }]} onLayout={onLayout}>
-        {(near.includes(month) ? near : [month]).map((page) => (
+        {pages.map((page) => (
           <MonthPage key={page} month={page} isShown={page === month} size={size} />
         ))}
       </View>
