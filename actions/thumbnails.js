@@ -7,8 +7,9 @@ import * as queries from "../database/queries";
 const DECODE_MS = 15_000;
 
 export function createThumbnails({ device, database, stores: { work }, actions }) {
-  // The phone decodes each original at full size.
-  const oneAtATime = pLimit(1);
+  // The phone decodes each original at full size. Videos don't wait for photos, since they have
+  // nothing to show meanwhile.
+  const oneAtATime = { photo: pLimit(1), video: pLimit(1) };
 
   // A video player takes over the audio session on iOS, which would end a recording.
   function whenMicrophoneIsFree() {
@@ -57,7 +58,9 @@ export function createThumbnails({ device, database, stores: { work }, actions }
     if (original.problem) return show(original);
     if (item.kind === "photo") show(original);
     try {
-      await oneAtATime(async () => signal.aborted || show({ uri: await make(item, original) }));
+      await oneAtATime[item.kind](
+        async () => signal.aborted || show({ uri: await make(item, original) })
+      );
     } catch {
       // A photo goes on showing its original, which also works when the disk is full.
       if (item.kind === "video")

@@ -1,7 +1,6 @@
 // How items and exclusions are tied to the library's assets.
 import { FINGERPRINT_FIELDS } from "../utils/fingerprint";
 import { IN_LIST, packRows, readJson, unpackRows } from "./bulk";
-import { insertItems } from "./items";
 
 const LINK_JSON = FINGERPRINT_FIELDS.map((field) => `'${field}', ${field}`).join(", ");
 const EXCLUSION_FIELDS = [...FINGERPRINT_FIELDS, "removedAt"];
@@ -56,16 +55,6 @@ export async function updateLinks(sql, links) {
     rows
   );
 }
-
-/** Checks again while it writes: a removal may have come since the scan looked. */
-export const insertUnlessKnown = (sql, items) =>
-  insertItems(
-    sql,
-    items,
-    `NOT EXISTS (SELECT 1 FROM exclusions WHERE deviceAssetId = incoming.deviceAssetId)
-     AND NOT EXISTS (SELECT 1 FROM media_items
-                     WHERE deviceAssetId = incoming.deviceAssetId)`
-  );
 
 export const allExclusions = (sql) => sql.getAllAsync("SELECT * FROM exclusions");
 

@@ -5,12 +5,11 @@ import { IN_LIST, packRows, unpackRows } from "./bulk";
 const PAGE = 1000;
 
 /** All the items must have the same fields. The rest get their defaults. */
-export async function insertItems(sql, items, condition = "1") {
+export async function insertItems(sql, items) {
   if (items.length === 0) return 0;
   const columns = Object.keys(items[0]);
   const { changes } = await sql.runAsync(
-    `INSERT INTO media_items (${columns})
-     SELECT * FROM (${unpackRows(columns)}) AS incoming WHERE ${condition}`,
+    `INSERT INTO media_items (${columns}) ${unpackRows(columns)}`,
     [packRows(items, columns)]
   );
   return changes;

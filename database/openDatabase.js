@@ -22,7 +22,9 @@ export async function openDatabase(sqlite) {
   const { user_version: version } = await sql.getFirstAsync("PRAGMA user_version");
   if (version > MIGRATIONS.length) throw new Refusal("newerDatabase");
 
-  await sql.execAsync("PRAGMA journal_mode = WAL; PRAGMA cache_size = -16000");
+  await sql.execAsync(
+    "PRAGMA journal_mode = WAL; PRAGMA cache_size = -16000; PRAGMA temp_store = MEMORY"
+  );
   for (let step = version; step < MIGRATIONS.length; step++) {
     await write(() => sql.execAsync(`${MIGRATIONS[step]} PRAGMA user_version = ${step + 1}`));
   }

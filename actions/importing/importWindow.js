@@ -1,10 +1,6 @@
-import {
-  insertUnlessKnown,
-  linksBetween,
-  undatedLinksNamed,
-  updateLinks
-} from "../../database/assetLinks";
-import { yieldToScreen } from "../../utils/async";
+import { linksBetween, undatedLinksNamed, updateLinks } from "../../database/assetLinks";
+import { insertItems } from "../../database/items";
+
 import { FINGERPRINT_FIELDS, fingerprintOf } from "../../utils/fingerprint";
 import { newItem } from "../../utils/items";
 import { chunksOf } from "../../utils/lists";
@@ -60,20 +56,20 @@ async function itemsFor({ device, stores, actions }, found) {
   const { startDate, includeScreenshots } = stores.settings.getState();
   const wallClock = actions.calendar.wallClock();
   const now = new Date().toISOString();
+  // Ids that differ only at the end lie together in the index, so a batch rewrites few pages.
+  const stem = device.crypto.uuid().slice(0, -3);
   const items = [];
   for (const { asset, print } of found) {
     const time = asset.creationTime ?? asset.modificationTime;
     const { day, minute } = wallClock(time);
     if (day < startDate) continue;
     if (!includeScreenshots && (await device.library.isScreenshot(asset))) continue;
-    items.push({
-      ...newItem({ id: device.crypto.uuid(), time, day, minute, now }),
-      ...print,
-      kind: asset.kind,
-      source: "auto",
-      localUri: asset.id,
-      durationSec: asset.durationSec
-    });
+    const id = stem + String(items.length).padStart(3, "0");
+    const { kind, durationSec } = asset;
+    const item = newItem({ id, time, day, minute, now });
+    items.push(
+      Object.assign(item, print, { kind, durationSec, source: "auto", localUri: asset.id })
+    );
   }
   return items;
 }
@@ -87,20 +83,23 @@ export async function importWindow(app, window, onAdded) {
   const assets = await device.library.list(window);
   const prints = assets.map(fingerprintOf);
   const known = await relink(app, window, prints, access === "granted");
+  if (!stores.settings.getState().autoImport) return;
+
   const unknown = assets
     .map((asset, index) => ({ asset, print: prints[index] }))
     .filter(({ print }) => !known.has(print));
 
   for (const batch of chunksOf(unknown, BATCH)) {
-    const items = stores.settings.getState().autoImport ? await itemsFor(app, batch) : [];
+    const items = await itemsFor(app, batch);
+    if (items.length === 0) continue;
     const added = await database.write(async (sql) => {
-      await releaseAssetIds(
+      // Checked again here: an add or a removal may have come since the scan looked.
+      const held = await releaseAssetIds(sql, items);
+      return insertItems(
         sql,
-        batch.map(({ print }) => print)
+        items.filter((item) => !held.has(item.deviceAssetId))
       );
-      return insertUnlessKnown(sql, items);
     });
-    if (items.length > 0) onAdded(added);
-    await yieldToScreen();
+    onAdded(added);
   }
 }

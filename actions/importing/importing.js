@@ -1,6 +1,6 @@
 import pLimit from "p-limit";
 import { linkedMonthsBefore } from "../../database/assetLinks";
-import { coalesce, ignore, yieldToScreen } from "../../utils/async";
+import { coalesce, ignore } from "../../utils/async";
 import { importWindow } from "./importWindow";
 import { readPlaces } from "./readPlaces";
 import { catchUpWindows, monthWindow, recentWindow } from "./windows";
@@ -53,7 +53,6 @@ export function createImporting(app) {
           if (count < LONG_IMPORT_ITEMS) return;
           phone.setState({ importProgress: { count, share: index / windows.length } });
         });
-        await yieldToScreen();
       }
       await actions.settings.remember({ lastScanAt: startedAt });
     } finally {

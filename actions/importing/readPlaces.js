@@ -1,6 +1,5 @@
 import pTimeout from "p-timeout";
 import { itemsAwaitingPlace, storePlaces } from "../../database/items";
-import { yieldToScreen } from "../../utils/async";
 
 const BATCH = 100;
 const LOOK_UP_MS = 20_000;
@@ -26,7 +25,6 @@ export async function readPlaces({ device, database, actions }, onFound) {
       const rows = await Promise.all(items.map((item) => lookUp(item, triesLeft)));
       await database.write((sql) => storePlaces(sql, rows));
       if (rows.some((row) => "lat" in row)) onFound();
-      await yieldToScreen();
     }
   }
 }

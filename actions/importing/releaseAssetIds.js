@@ -4,6 +4,7 @@ import { agrees } from "../../utils/fingerprint";
 /**
  * Comes before any row takes an asset id: rows that hold it for another picture, from another
  * phone, let go of it and wait to be relinked. Rightful holders get the newest fingerprint.
+ * Gives the ids that are still held.
  */
 export async function releaseAssetIds(sql, prints) {
   const byId = new Map(prints.map((print) => [print.deviceAssetId, print]));
@@ -15,4 +16,5 @@ export async function releaseAssetIds(sql, prints) {
     else stale.push({ ...link, deviceAssetId: null });
   }
   await updateLinks(sql, [...stale, ...rightful]);
+  return new Set(rightful.map((link) => link.deviceAssetId));
 }

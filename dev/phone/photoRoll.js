@@ -42,9 +42,8 @@ export const eraseAssets = () => Promise.all([clear(monthShelf), clear(originalS
 export const assetWithId = async (id) => (await monthOfRoll(monthOfId(id))).get(id);
 
 export async function assetsBetween({ from, to }) {
-  const months = (await keys(monthShelf)).filter(
-    (month) => month >= monthAt(from) && month <= monthAt(to - 1)
-  );
+  const [first, last] = [monthAt(from), monthAt(to - 1)];
+  const months = (await keys(monthShelf)).filter((month) => month >= first && month <= last);
   return (await Promise.all(months.map(monthOfRoll)))
     .flatMap((assets) => [...assets.values()])
     .filter((asset) => timeOf(asset) >= from && timeOf(asset) < to);

@@ -208,7 +208,7 @@ test("check 11, interface language: every label on every screen is Finnish", asy
     const labels = await page.locator("main, [role=dialog]").evaluateAll((roots) =>
       roots
         .flatMap((root) => [root, ...root.querySelectorAll("*")])
-        .filter((element) => element.checkVisibility())
+        .filter((element) => element.checkVisibility({ visibilityProperty: true }))
         .flatMap((element) => [
           element.ariaLabel,
           element.placeholder,

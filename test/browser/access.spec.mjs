@@ -17,7 +17,9 @@ function layoutFaults() {
   const faults = [];
   const shown = (selector) =>
     [...document.querySelectorAll(`:is(main, [role=dialog]) :is(${selector})`)].filter(
-      (element) => element.checkVisibility() && !element.closest("[aria-hidden=true]")
+      (element) =>
+        element.checkVisibility({ visibilityProperty: true }) &&
+        !element.closest("[aria-hidden=true]")
     );
 
   for (const control of shown(

@@ -93,7 +93,7 @@ test("a persistent narrator changes nothing", async ({ app, page }) => {
       for (const choice of choices) {
         const controls = [
           ...document.querySelectorAll(":is(main, [role=dialog]) :is(button, [role=radio])")
-        ].filter((control) => control.checkVisibility());
+        ].filter((control) => control.checkVisibility({ visibilityProperty: true }));
         controls[choice % 5 === 0 ? 0 : choice % controls.length]?.click();
         await new Promise((resolve) => setTimeout(resolve, 25));
         seen.push(location.pathname.split("/")[1]);

@@ -10,6 +10,8 @@ const [, getRoot] = AppRegistry.registerComponent.mock.calls.findLast(([name]) =
 
 export async function openApp() {
   await kill();
+  // The app updates whenever the phone answers, and not only when a test acts.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   render(createElement(getRoot()));
 }
 
