@@ -23,6 +23,11 @@ export const linksBetween = (sql, { from, to }) =>
 export const undatedLinksNamed = (sql, names) =>
   linksWhere(sql, `assetTime IS NULL AND assetName ${IN_LIST}`, [JSON.stringify(names)]);
 
+export const undatedItemLinks = async (sql) =>
+  (await linksWhere(sql, "assetTime IS NULL AND assetName IS NOT NULL", [])).filter(
+    (link) => link.itemId && !link.missing
+  );
+
 export const linksTo = (sql, assetIds) =>
   linksWhere(sql, `deviceAssetId ${IN_LIST}`, [JSON.stringify(assetIds)]);
 

@@ -74,7 +74,7 @@ async function itemsFor({ device, stores, actions }, found) {
   return items;
 }
 
-/** Makes the calendar agree with the library from `window.from` up to `window.to`. */
+/** Makes the calendar agree with the library within the window, and gives its assets. */
 export async function importWindow(app, window, onAdded) {
   const { device, database, stores, actions } = app;
   const access = await actions.phone.checkAccess("library");
@@ -83,7 +83,7 @@ export async function importWindow(app, window, onAdded) {
   const assets = await device.library.list(window);
   const prints = assets.map(fingerprintOf);
   const known = await relink(app, window, prints, access === "granted");
-  if (!stores.settings.getState().autoImport) return;
+  if (!stores.settings.getState().autoImport) return assets;
 
   const unknown = assets
     .map((asset, index) => ({ asset, print: prints[index] }))
@@ -102,4 +102,5 @@ export async function importWindow(app, window, onAdded) {
     });
     onAdded(added);
   }
+  return assets;
 }

@@ -2,6 +2,7 @@ import pLimit from "p-limit";
 import { linkedMonthsBefore } from "../../database/assetLinks";
 import { coalesce, ignore } from "../../utils/async";
 import { importWindow } from "./importWindow";
+import { markLostUndated } from "./markLostUndated";
 import { readPlaces } from "./readPlaces";
 import { catchUpWindows, monthWindow, recentWindow } from "./windows";
 
@@ -44,16 +45,19 @@ export function createImporting(app) {
     const older = await linkedMonthsBefore(database.sql, windows.at(-1).from);
     windows.push(...older.map(monthWindow));
 
+    const undatedIds = new Set();
     let count = 0;
     try {
       for (const [index, window] of windows.entries()) {
-        await hold(importWindow, app, window, (added) => {
+        const assets = await hold(importWindow, app, window, (added) => {
           count += added;
           refreshSoon();
           if (count < LONG_IMPORT_ITEMS) return;
           phone.setState({ importProgress: { count, share: index / windows.length } });
         });
+        for (const { id, creationTime } of assets) if (!creationTime) undatedIds.add(id);
       }
+      await hold(markLostUndated, app, undatedIds);
       await actions.settings.remember({ lastScanAt: startedAt });
     } finally {
       phone.setState({ importProgress: null });

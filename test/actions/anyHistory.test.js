@@ -1,5 +1,5 @@
 // A plain list says what the calendar should hold, while the app lives through a random history.
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { isDeepStrictEqual } from "node:util";
 import { resetOs } from "../doubles/os";
 import { phone } from "../doubles/phone";

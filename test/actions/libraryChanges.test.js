@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { os } from "../doubles/os";
 import { phone } from "../doubles/phone";
 import {
@@ -56,6 +56,17 @@ test("an id that now names another picture is never shown", async () => {
   await install();
   phone.renumberAssets();
   expect(await pictureOf(rows()[0])).toBe("missing");
+});
+
+test("a deleted picture, dated or not, is marked missing until it is back", async () => {
+  await install();
+  const ids = await arrive([...photos(1), { creationTime: null }, { creationTime: null }]);
+  const deleted = phone.listAssets().slice(0, 2);
+  await phone.deleteAssets(ids.slice(0, 2));
+  await relaunch();
+  expect(rows().map((row) => row.missing)).toEqual([1, 1, 0]);
+  await arrive(deleted);
+  expect(rows().map((row) => row.missing)).toEqual([0, 0, 0]);
 });
 
 test("widening limited access brings in the rest", async () => {
