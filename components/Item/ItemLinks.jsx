@@ -1,3 +1,4 @@
+import { useNavigation } from "expo-router";
 import { useWording } from "../../contexts/look";
 import { open, showOnMap } from "../common/navigation";
 import Row from "../Rows/Row";
@@ -6,6 +7,7 @@ import RowGroup from "../Rows/RowGroup";
 /** Where an item leads, below any rows that are handed in. */
 export default function ItemLinks({ item, children }) {
   const { t } = useWording();
+  const navigation = useNavigation();
   return (
     <RowGroup>
       {children}
@@ -13,7 +15,7 @@ export default function ItemLinks({ item, children }) {
         <Row
           icon="map-marker-outline"
           text={t("item.showOnMap")}
-          onPress={() => showOnMap(item.id)}
+          onPress={() => showOnMap(item.id, navigation.getState())}
         />
       )}
       <Row

@@ -11,6 +11,11 @@ export const openDay = (day) => open(`/day/${day}`);
 
 export const openItem = (id) => open(`/item/${id}`);
 
-export const showOnMap = (id) => open(`/map?item=${id}`);
+/** A map leads to an item and back again, which mustn't pile up maps without end. */
+export function showOnMap(id, { routes }) {
+  const href = `/map?item=${id}`;
+  if (routes.some((route) => route.name === "map")) router.dismissTo(href);
+  else open(href);
+}
 
 export const returnToDay = (day) => router.dismissTo(`/day/${day}`);

@@ -185,6 +185,8 @@ test("check 10, map browsing: a pin shows thumbnails, and one opens its detail",
   await expect(app.control("heading", "Thursday · 2 of 2")).toBeVisible();
   await app.tap("Show on the map");
   await expect(app.control("heading", "2 pictures")).toBeVisible();
+  await app.back();
+  await expect(app.byId("today-outline")).toBeVisible();
 });
 
 const wordsIn = (text) => text.toLowerCase().match(/\p{L}+/gu) ?? [];
