@@ -1,4 +1,4 @@
 import { createContext } from "react";
 
-/** False inside what is drawn ahead of time. No thumbnail is made there: it may need a download. */
+/** False inside what is drawn ahead of time, where nothing takes focus or asks for a thumbnail. */
 export const InSightContext = createContext(true);

@@ -8,6 +8,7 @@ export default function MonthPage({ month, isShown, size }) {
   const covers = useQuery("covers", `${month}-01`, `${month}-31`);
   // Out of sight, drawing gives way to taps.
   const unhurried = useDeferredValue(covers);
+  const isInSight = useDeferredValue(isShown);
   if (!size || !(isShown || unhurried)) return null;
 
   return (
@@ -16,7 +17,7 @@ export default function MonthPage({ month, isShown, size }) {
       collapsable={false}
       style={[StyleSheet.absoluteFill, !isShown && styles.hidden]}
     >
-      <InSightContext value={isShown}>
+      <InSightContext value={isInSight}>
         <MonthWeeks month={month} covers={isShown ? covers : unhurried} size={size} />
       </InSightContext>
     </View>

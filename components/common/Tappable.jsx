@@ -1,6 +1,8 @@
+import { use } from "react";
 import { StyleSheet } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 import { colors, TARGET } from "../../constants/theme";
+import { InSightContext } from "../../contexts/inSight";
 import { useWording } from "../../contexts/look";
 import { useServices } from "../../contexts/services";
 
@@ -30,6 +32,7 @@ export default function Tappable({
   // There are none on the error screen.
   const services = useServices();
   const { language } = useWording();
+  const isInSight = use(InSightContext);
 
   function press() {
     if (services && !isRepeatable && isSlip(services.stores)) return;
@@ -40,6 +43,7 @@ export default function Tappable({
   return (
     <TouchableRipple
       borderless
+      focusable={isInSight}
       role={role}
       aria-label={label}
       accessibilityLanguage={language}
