@@ -14,16 +14,19 @@ function localTimeOf(text) {
   return new Date(year, month - 1, day, hour, minute, second).getTime();
 }
 
-// exifr doesn't know WebP, but reads the TIFF block inside one.
-function withoutWebpWrapper(bytes) {
-  if (asText(bytes.subarray(8, 12)) !== "WEBP") return bytes;
-  const block = /EXIF.{4}(Exif\0\0)?(?=II\*\0|MM\0\*)/s.exec(asText(bytes));
+// exifr doesn't know WebP and trips on some JPEGs, but reads the block that they hold.
+function exifBlockOf(bytes) {
+  const block = /(EXIF.{4}|Exif\0\0)(?=II\*\0|MM\0\*)/s.exec(asText(bytes));
   return block ? bytes.slice(block.index + block[0].length) : bytes;
 }
 
 export async function photoFacts(bytes) {
-  const options = { iptc: true, xmp: true, reviveValues: false };
-  const tags = (await parse(withoutWebpWrapper(bytes), options).catch(() => null)) ?? {};
+  const read = (part, options) =>
+    parse(part, { reviveValues: false, ...options }).catch(() => null);
+  const tags = {
+    ...(await read(bytes, { iptc: true, xmp: true })),
+    ...(await read(exifBlockOf(bytes)))
+  };
   const iptcTime = tags.DateCreated && `${tags.DateCreated}${tags.TimeCreated ?? ""}`;
   return {
     creationTime: localTimeOf(tags.DateTimeOriginal ?? iptcTime),
@@ -34,7 +37,7 @@ export async function photoFacts(bytes) {
 
 export function videoFacts(bytes) {
   const text = asText(bytes);
-  const wallClock = /\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d[+-]\d{4}/.exec(text)?.[0];
+  const wallClock = /\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d[+-]\d\d:?\d\d/.exec(text)?.[0];
   const place = /([+-]\d\d\.\d+)([+-]\d{3}\.\d+)/.exec(text);
   const header = text.lastIndexOf("mvhd\0");
   const seconds = header < 0 ? 0 : new DataView(bytes.buffer).getUint32(header + 8);

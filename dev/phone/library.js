@@ -12,25 +12,8 @@ function isPermitted(asset) {
   );
 }
 
-const metadataOf = ({
-  id,
-  kind,
-  filename,
-  width,
-  height,
-  durationSec,
-  creationTime,
-  modificationTime
-}) => ({
-  id,
-  kind,
-  filename,
-  width,
-  height,
-  durationSec,
-  creationTime,
-  modificationTime
-});
+// A listing tells neither where a file is nor where it was taken.
+const metadataOf = ({ url, originalKey, lat, lng, inCloud, ...metadata }) => metadata;
 
 async function permittedAsset(id) {
   const asset = await assetWithId(id);
