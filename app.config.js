@@ -19,13 +19,14 @@ module.exports = {
   version,
   platforms: ["ios", "android"],
   orientation: "default",
-  userInterfaceStyle: "light",
+
   icon: "./assets/icon.png",
   // Outside an `ios` block the texts would become Android strings too.
   locales: Object.fromEntries(Object.entries(prompts).map(([code, ios]) => [code, { ios }])),
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    userInterfaceStyle: "light",
     config: { usesNonExemptEncryption: false },
     infoPlist: { ...prompts.en }
   },

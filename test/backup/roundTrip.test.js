@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { resetOs } from "../doubles/os";
 import { phone } from "../doubles/phone";
 import { app, at, install, kill, record, rows } from "../support/runningApp";

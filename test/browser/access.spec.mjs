@@ -1,4 +1,4 @@
-import AxeBuilder from "@axe-core/playwright";
+import { AxeBuilder } from "@axe-core/playwright";
 import { tour } from "../../dev/tools/tour.mjs";
 import { expect, test } from "./fixtures.mjs";
 

@@ -1,4 +1,4 @@
-import exifr from "exifr";
+import { gps } from "exifr/dist/full.esm.mjs";
 import { strFromU8, unzipSync } from "fflate";
 import { at, expect, expectHeard, labelsOf, test, TODAY } from "./fixtures.mjs";
 
@@ -103,7 +103,7 @@ test("a sent day holds no unticked item, and no coordinates in its data or its p
     Buffer.from(GPS_TAGS.replace(/\s/g, ""), "hex"),
     plain.subarray(2)
   ]);
-  expect(await exifr.gps(tagged)).toEqual({ latitude: 60, longitude: 18 });
+  expect(await gps(tagged)).toEqual({ latitude: 60, longitude: 18 });
   await app.phone.addAssets([
     {
       creationTime: at("06:00", "2027-01-06"),
@@ -133,7 +133,7 @@ test("a sent day holds no unticked item, and no coordinates in its data or its p
   expect(data).toContain("I swam without floats!");
   expect(data).not.toMatch(/ducks|ball|"lat"|"lng"|59\.87|settings/);
   expect([entries.length, ending(".ogg").length]).toEqual([6, 1]);
-  expect(await Promise.all(ending(".jpg").map((photo) => exifr.gps(photo)))).toEqual([
+  expect(await Promise.all(ending(".jpg").map((photo) => gps(photo)))).toEqual([
     undefined,
     undefined,
     undefined

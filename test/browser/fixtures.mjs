@@ -12,6 +12,7 @@ export const at = (clock, day = TODAY) => Date.parse(`${day}T${clock}+01:00`);
 
 export const test = base.extend({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern.
     async ({}, provide) => {
       const server = await serve();
       await provide(server);

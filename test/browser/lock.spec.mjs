@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { sized } from "../support/sized.mjs";
 import { expect, test, TODAY } from "./fixtures.mjs";
 
