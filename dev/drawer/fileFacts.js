@@ -1,5 +1,5 @@
 // When and where a file says that it was taken. Its wall clock is read as this device's.
-import { parse } from "exifr/dist/full.umd";
+import { gps, parse } from "exifr/dist/full.umd";
 
 const SECONDS_FROM_1904_TO_1970 = 2_082_844_800;
 
@@ -14,7 +14,7 @@ function localTimeOf(text) {
   return new Date(year, month - 1, day, hour, minute, second).getTime();
 }
 
-// exifr doesn't know WebP and trips on some JPEGs, but reads the block that they hold.
+// exifr doesn't know WebP, but reads the block inside one.
 function exifBlockOf(bytes) {
   const block = /(EXIF.{4}|Exif\0\0)(?=II\*\0|MM\0\*)/s.exec(asText(bytes));
   return block ? bytes.slice(block.index + block[0].length) : bytes;
@@ -23,9 +23,12 @@ function exifBlockOf(bytes) {
 export async function photoFacts(bytes) {
   const read = (part, options) =>
     parse(part, { reviveValues: false, ...options }).catch(() => null);
+  const block = exifBlockOf(bytes);
+  // Asked for singly too, since one odd tag ends exifr's reading of all.
   const tags = {
     ...(await read(bytes, { iptc: true, xmp: true })),
-    ...(await read(exifBlockOf(bytes)))
+    ...(await read(block, { pick: ["DateTimeOriginal"] })),
+    ...(await gps(block).catch(() => null))
   };
   const iptcTime = tags.DateCreated && `${tags.DateCreated}${tags.TimeCreated ?? ""}`;
   return {

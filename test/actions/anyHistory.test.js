@@ -84,34 +84,30 @@ async function shown() {
   return list.sort((one, other) => one.name.localeCompare(other.name));
 }
 
-test(
-  "nothing is lost, doubled or brought back, whenever the app is killed",
-  () =>
-    fc.assert(
-      fc.asyncProperty(history, async (steps) => {
-        await kill();
-        resetOs();
-        await install();
-        let list = [];
+test("nothing is lost, doubled or brought back, whenever the app is killed", () =>
+  fc.assert(
+    fc.asyncProperty(history, async (steps) => {
+      await kill();
+      resetOs();
+      await install();
+      let list = [];
 
-        for (const [index, { kind, which, killedAfter, ...details }] of steps.entries()) {
-          phone.setClock(`${TODAY}T16:${10 + index}+01:00`);
-          const row = rows()[which % list.length];
-          const item = row && { id: row.id, name: await pictureOf(row) };
-          const [work, after] =
-            STEPS[kind]({ list, item, name: `${100 + index}.jpg`, ...details }) ?? [];
-          if (!work) continue;
+      for (const [index, { kind, which, killedAfter, ...details }] of steps.entries()) {
+        phone.setClock(`${TODAY}T16:${10 + index}+01:00`);
+        const row = rows()[which % list.length];
+        const item = row && { id: row.id, name: await pictureOf(row) };
+        const [work, after] =
+          STEPS[kind]({ list, item, name: `${100 + index}.jpg`, ...details }) ?? [];
+        if (!work) continue;
 
-          const isDone = await killAfter(killedAfter ?? Infinity, work);
-          if (killedAfter !== null) await relaunch();
-          const now = await shown();
-          // A step that was cut short happened wholly or not at all.
-          if (isDone || kind === "arrive" || !isDeepStrictEqual(now, list))
-            expect(now).toEqual(after);
-          list = now;
-        }
-      }),
-      { seed: 8, numRuns: sized(25, 400) }
-    ),
-  900_000
-);
+        const isDone = await killAfter(killedAfter ?? Infinity, work);
+        if (killedAfter !== null) await relaunch();
+        const now = await shown();
+        // A step that was cut short happened wholly or not at all.
+        if (isDone || kind === "arrive" || !isDeepStrictEqual(now, list))
+          expect(now).toEqual(after);
+        list = now;
+      }
+    }),
+    { seed: 8, numRuns: sized(25, 400) }
+  ));

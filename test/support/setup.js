@@ -61,6 +61,12 @@ AccessibilityInfo.announceForAccessibilityWithOptions = (text) => os.announced.p
 jest.spyOn(AppRegistry, "registerComponent");
 configure({ asyncUtilTimeout: 30_000 });
 
+// An app that a test killed leaves its timers behind.
+const timers = [];
+const realSetTimeout = setTimeout;
+globalThis.setTimeout = (...args) => timers[timers.push(realSetTimeout(...args)) - 1];
+afterAll(() => timers.forEach(clearTimeout));
+
 beforeEach(() => {
   jest.useRealTimers();
   resetOs();
