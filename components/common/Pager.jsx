@@ -9,6 +9,8 @@ import { useSwipes } from "./useSwipes";
 // Pointing at a picture shouldn't move it.
 const SWIPE_START = 30;
 const SETTLE_MS = 200;
+// Short, so that a hard flick skips no picture.
+const GLIDE_SEC = 0.05;
 
 const needRealSwipe = (gesture) => gesture.activeOffsetX([-SWIPE_START, SWIPE_START]);
 
@@ -35,6 +37,9 @@ export default function Pager({ count, index, onIndexChange, renderPage, style }
             data={pages}
             defaultIndex={index}
             renderWindowSize={2}
+            // The default undoes a slow drag that comes to rest, however far it went.
+            snapMode="nearest"
+            snapMomentum={GLIDE_SEC}
             scrollEnabled={canSwipe}
             animation={{ type: "timing", duration: isMotionReduced ? 0 : SETTLE_MS }}
             onConfigurePanGesture={needRealSwipe}
