@@ -31,14 +31,17 @@ export const undatedItemLinks = async (sql) =>
 export const linksTo = (sql, assetIds) =>
   linksWhere(sql, `deviceAssetId ${IN_LIST}`, [JSON.stringify(assetIds)]);
 
-/** The UTC months, newest first, of linked assets older than `time`. */
-export const linkedMonthsBefore = (sql, time) =>
+/** The UTC months of the items' assets, newest first. It hops through the index a month at a time. */
+export const linkedMonths = (sql) =>
   readJson(
     sql,
-    `SELECT json_group_array(month)
-     FROM (SELECT DISTINCT strftime('%Y-%m', assetTime, 'unixepoch') AS month
-           FROM media_items WHERE assetTime < ? ORDER BY month DESC)`,
-    [time / 1000]
+    `WITH RECURSIVE newest(time) AS (
+       SELECT max(assetTime) FROM media_items
+       UNION ALL
+       SELECT (SELECT max(assetTime) FROM media_items
+               WHERE assetTime < unixepoch(time, 'unixepoch', 'start of month'))
+       FROM newest WHERE time IS NOT NULL)
+     SELECT json_group_array(strftime('%Y-%m', time, 'unixepoch')) FROM newest WHERE time IS NOT NULL`
   );
 
 export async function updateLinks(sql, links) {

@@ -1,8 +1,8 @@
-import { linkedMonthsBefore } from "../../database/assetLinks";
+import { linkedMonths } from "../../database/assetLinks";
 import { coalesce } from "../../utils/async";
 import { importWindow } from "./importWindow";
 import { markLostUndated } from "./markLostUndated";
-import { catchUpWindows, monthWindow } from "./windows";
+import { catchUpWindows } from "./windows";
 
 const LONG_IMPORT_ITEMS = 200;
 
@@ -45,10 +45,8 @@ export function createCatchUp(app, hold, onAdded) {
 
   return async () => {
     const startedAt = Date.now();
-    const windows = catchUpWindows(settings.getState(), startedAt);
-    // Pictures from before the start date, added by hand, need relinking too.
-    const older = await linkedMonthsBefore(database.sql, windows.at(-1).from);
-    latest = { startedAt, windows: [...windows, ...older.map(monthWindow)] };
+    const linked = await linkedMonths(database.sql);
+    latest = { startedAt, windows: catchUpWindows(settings.getState(), startedAt, linked) };
     await finish();
   };
 }

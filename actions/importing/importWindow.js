@@ -81,6 +81,7 @@ export async function importWindow(app, window, onAdded) {
   if (!actions.phone.canReadLibrary()) throw new Error("Library access ended during the scan");
 
   const assets = await device.library.list(window);
+  if (assets.length === 0 && window.hasNoItems) return assets;
   const prints = assets.map(fingerprintOf);
   const known = await relink(app, window, prints, access === "granted");
   if (!stores.settings.getState().autoImport) return assets;

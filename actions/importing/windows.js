@@ -28,13 +28,21 @@ export function recentWindow({ startDate, lastScanAt }, now) {
   return { from: Math.floor(from / 1000) * 1000, to: END_OF_TIME };
 }
 
-/** Every month back to the start date, newest first. The first has no end: clocks can be wrong. */
-export function catchUpWindows({ startDate }, now) {
+/**
+ * Every month back to the start date, newest first, and then the `linked` ones from before it,
+ * whose pictures were added by hand. The first has no end: clocks can be wrong.
+ */
+export function catchUpWindows({ startDate }, now, linked) {
   const oldest = utcMonthOf(Math.min(earliestOn(startDate), now));
-  const windows = [];
+  const months = [];
   for (let month = utcMonthOf(now); month >= oldest; month = shiftMonth(month, -1)) {
-    windows.push(monthWindow(month));
+    months.push(month);
   }
+  months.push(...linked.filter((month) => month < oldest));
+  const windows = months.map((month, index) => ({
+    ...monthWindow(month),
+    hasNoItems: index > 0 && !linked.includes(month)
+  }));
   windows[0].to = END_OF_TIME;
   return windows;
 }

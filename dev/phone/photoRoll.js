@@ -9,6 +9,7 @@ const monthShelf = createStore("dagsaga-photo-roll", "months");
 const originalShelf = createStore("dagsaga-originals", "blobs");
 const loadedMonths = new Map();
 const loadedOriginals = new Map();
+let storedMonths = null;
 
 export const changes = new EventTarget();
 
@@ -34,6 +35,7 @@ async function changeMonths(byMonth, change) {
     saves.push([month, JSON.stringify([...assets.values()])]);
   }
   await setMany(saves, monthShelf);
+  storedMonths = null;
   changes.dispatchEvent(new Event("change"));
 }
 
@@ -42,8 +44,9 @@ export const eraseAssets = () => Promise.all([clear(monthShelf), clear(originalS
 export const assetWithId = async (id) => (await monthOfRoll(monthOfId(id))).get(id);
 
 export async function assetsBetween({ from, to }) {
+  storedMonths ??= keys(monthShelf);
   const [first, last] = [monthAt(from), monthAt(to - 1)];
-  const months = (await keys(monthShelf)).filter((month) => month >= first && month <= last);
+  const months = (await storedMonths).filter((month) => month >= first && month <= last);
   return (await Promise.all(months.map(monthOfRoll)))
     .flatMap((assets) => [...assets.values()])
     .filter((asset) => timeOf(asset) >= from && timeOf(asset) < to);
