@@ -7,4 +7,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true }
 });
 
+// On two cores Metro would use only one.
+config.maxWorkers = Math.max(2, config.maxWorkers);
+
 module.exports = config;

@@ -8,5 +8,6 @@ module.exports = (entryFolder) => {
   config.watchFolders = [path.join(__dirname, "..")];
   config.resolver.assetExts.push("wasm");
   config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
+  config.maxWorkers = appConfig.maxWorkers;
   return config;
 };

@@ -1,6 +1,13 @@
 import which from "which";
 
-const NAMES = ["chromium", "chromium-browser", "google-chrome", "chrome"];
+// The headless shell comes first because it is the quickest.
+const NAMES = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+  "chrome"
+];
 
 const executablePath =
   process.env.CHROMIUM_PATH ??
@@ -15,6 +22,7 @@ export const launchOptions = {
     "--disable-sync",
     "--disable-quic",
     "--no-first-run",
+    "--disable-gpu",
     "--use-fake-device-for-media-stream",
     "--use-fake-ui-for-media-stream",
     "--autoplay-policy=no-user-gesture-required"

@@ -73,8 +73,7 @@ async function browsing(app, stop) {
   await stop("day");
   await tap(t("day.play"));
   await tap(t("common.next"));
-  await app.byId("spoken-word").waitFor();
-  await tap(t("slideshow.pause"));
+  await app.control("img", /08.15/).waitFor();
   await stop("slideshow");
   for (let step = 0; step < 3; step++) await tap(t("common.next"));
   await app.button(t("slideshow.again")).waitFor();

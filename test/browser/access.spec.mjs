@@ -1,4 +1,4 @@
-import { AxeBuilder } from "@axe-core/playwright";
+import axe from "axe-core";
 import { tour } from "../../dev/tools/tour.mjs";
 import { expect, test } from "./fixtures.mjs";
 
@@ -58,10 +58,13 @@ for (const { language, width, height, textScale = 1 } of WALKS) {
   }) => {
     test.slow();
     await page.setViewportSize({ width, height });
-    const axe = new AxeBuilder({ page }).withTags(WCAG_22_AA).setLegacyMode();
+    await page.addInitScript(axe.source);
 
     await tour(app, { language, textScale }, async (screen) => {
-      const { violations } = await axe.analyze();
+      const { violations } = await page.evaluate(
+        (runOnly) => window.axe.run({ runOnly, resultTypes: ["violations"] }),
+        WCAG_22_AA
+      );
       const breaches = violations.flatMap(({ id, nodes }) =>
         nodes.map(({ html }) => `${id}: ${html}`)
       );
