@@ -33,7 +33,9 @@ export default function FileSummary({
       {facts.map(([icon, text]) => (
         <View key={icon} style={styles.fact}>
           <Icon name={icon} size={22} />
-          <AppText style={styles.text}>{text}</AppText>
+          <AppText maxScale={1.6} style={styles.text}>
+            {text}
+          </AppText>
         </View>
       ))}
     </Card>

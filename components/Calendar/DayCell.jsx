@@ -11,6 +11,7 @@ import DayFrame from "./DayFrame";
 import DayNumber from "./DayNumber";
 
 const INSET = 8;
+const BAND = { lowest: 21, full: 29 };
 const SIDE_BAND = 32;
 
 export default function DayCell({ day, cover, width, height }) {
@@ -18,7 +19,7 @@ export default function DayCell({ day, cover, width, height }) {
   const today = useToday();
   const color = useDayColor(day);
 
-  const band = clamp(Math.round(height * 0.32), 21, 30);
+  const band = clamp(Math.round(height * 0.34), BAND.lowest, BAND.full);
   const roomBelow = Math.min(width, height - band);
   const roomBeside = Math.min(width - SIDE_BAND, height);
   // A low, wide cell has its number beside the picture, which can then be larger.
@@ -36,6 +37,7 @@ export default function DayCell({ day, cover, width, height }) {
         <DayNumber
           day={day}
           isComing={day > today}
+          isSmall={band < BAND.full}
           color={color}
           style={isFlat ? styles.sideBand : { height: band }}
         />

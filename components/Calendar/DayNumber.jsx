@@ -1,14 +1,13 @@
 import { StyleSheet, View } from "react-native";
-import { useLook } from "../../contexts/look";
+
 import { dayNumber } from "../../utils/days";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";
 
-export default function DayNumber({ day, isComing, color, style }) {
-  const { isShort } = useLook();
+export default function DayNumber({ day, isComing, isSmall, color, style }) {
   return (
     <View style={[styles.band, { backgroundColor: color.band }, style]}>
-      <AppText type={isShort ? "tag" : "heading"} color={color.text} maxScale={1.15}>
+      <AppText type={isSmall ? "tag" : "heading"} color={color.text} maxScale={1.15}>
         {dayNumber(day)}
       </AppText>
       {isComing && <Icon testID="coming-mark" name="arrow-right" size={13} color={color.text} />}

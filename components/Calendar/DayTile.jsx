@@ -10,7 +10,7 @@ import Thumbnail from "../Picture/Thumbnail";
 const PICTURE = { short: 44, phone: 60, tablet: 120 };
 
 export default function DayTile({ text, icon, day, cover, onPress }) {
-  const { isShort, isTablet } = useLook();
+  const { isShort, isNarrow, isTablet } = useLook();
   const { tint } = useDayColor(day);
   const side = PICTURE[isShort ? "short" : isTablet ? "tablet" : "phone"];
   const round = [styles.round, { width: side, height: side }];
@@ -24,7 +24,12 @@ export default function DayTile({ text, icon, day, cover, onPress }) {
           <Icon name={icon} size={side / 2} />
         </View>
       )}
-      <AppText type="label" color={colors.ink} maxScale={isTablet ? 1.6 : 1.1} isCentered>
+      <AppText
+        type="label"
+        color={colors.ink}
+        maxScale={isTablet ? 1.6 : isNarrow ? 1 : 1.1}
+        isCentered
+      >
         {text}
       </AppText>
     </Tappable>

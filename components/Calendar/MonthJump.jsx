@@ -63,5 +63,5 @@ export default function MonthJump({ shown, onChoose, onCancel }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.tight },
   step: { flexGrow: 1 },
-  month: { flexGrow: 1, paddingHorizontal: 4 }
+  month: { flexGrow: 1, paddingHorizontal: 0 }
 });

@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 import { colors, radii } from "../../constants/theme";
-import { useWording } from "../../contexts/look";
+import { useLook } from "../../contexts/look";
 import { useDayColor, useToday } from "../../contexts/services";
 import { useDayItems } from "../../contexts/useDayItems";
 import AppText from "../common/AppText";
@@ -12,7 +12,7 @@ import DayFrame from "./DayFrame";
 import DayNumber from "./DayNumber";
 
 export default function WeekColumn({ day, count }) {
-  const wording = useWording();
+  const { wording, isNarrow } = useLook();
   const today = useToday();
   const color = useDayColor(day);
   const { items, loadMore } = useDayItems(day);
@@ -40,7 +40,7 @@ export default function WeekColumn({ day, count }) {
           <AppText type="tag" color={color.text} maxScale={1.2} isCentered>
             {wording.shortWeekday(day)}
           </AppText>
-          <DayNumber day={day} isComing={day > today} color={color} />
+          <DayNumber day={day} isComing={day > today} isSmall={isNarrow} color={color} />
         </Tappable>
         <View style={styles.fill}>
           {items?.length > 0 && (

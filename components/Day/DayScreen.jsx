@@ -54,6 +54,6 @@ const styles = StyleSheet.create({
   low: { flexDirection: "row" },
   play: { marginHorizontal: spacing.gutter, marginTop: spacing.cards, marginBottom: spacing.tight },
   tallPlay: { minHeight: 72 },
-  sidePlay: { flexDirection: "column", width: "24%", marginRight: 0, marginTop: spacing.tight },
+  sidePlay: { flexDirection: "column", width: "29%", marginRight: 0, marginTop: spacing.tight },
   banner: { marginHorizontal: spacing.tight, marginTop: spacing.tight }
 });

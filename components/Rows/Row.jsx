@@ -10,6 +10,8 @@ const ROOM_FOR_ICON = 240;
 /** `children` stand at the end of the row, in place of the chevron. */
 export default function Row({ icon, text, detail, label = text, children, ...rest }) {
   const { width, textScale } = useLook();
+  // Large text on a small phone needs the whole width, so a switch goes below its words.
+  const isCramped = width / textScale <= ROOM_FOR_ICON;
   return (
     <Tappable
       label={label}
@@ -17,8 +19,8 @@ export default function Row({ icon, text, detail, label = text, children, ...res
       style={styles.row}
       {...rest}
     >
-      {icon && width / textScale > ROOM_FOR_ICON && <Icon name={icon} />}
-      <View style={styles.words}>
+      {icon && !isCramped && <Icon name={icon} />}
+      <View style={[styles.words, isCramped && children && styles.whole]}>
         <AppText>{text}</AppText>
         {detail && <AppText type="small">{detail}</AppText>}
       </View>
@@ -30,6 +32,7 @@ export default function Row({ icon, text, detail, label = text, children, ...res
 const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     gap: spacing.snug,
     minHeight: 60,
@@ -37,5 +40,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.cards,
     paddingVertical: 10
   },
-  words: { flex: 1, gap: 2 }
+  words: { flexGrow: 1, flexBasis: 0, gap: 2 },
+  whole: { flexBasis: "100%" }
 });

@@ -6,7 +6,14 @@ import RowGroup from "../Rows/RowGroup";
 export default function Section({ title, note, children }) {
   return (
     <View style={styles.section}>
-      <AppText type="heading" role="heading" aria-level={2} color={colors.rose} style={styles.text}>
+      <AppText
+        type="heading"
+        role="heading"
+        aria-level={2}
+        color={colors.rose}
+        maxScale={1.7}
+        style={styles.text}
+      >
         {title}
       </AppText>
       <RowGroup>{children}</RowGroup>

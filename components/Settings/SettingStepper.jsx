@@ -7,7 +7,7 @@ import { clamp } from "../../utils/lists";
 import ActionButton from "../common/ActionButton";
 import AppText from "../common/AppText";
 
-const NARROWEST_WORDS = 110;
+const NARROWEST_WORDS = 130;
 
 /** Buttons, not a slider, so that it needs no drag. `unit` names a string under `formats`. */
 export default function SettingStepper({ name, unit }) {

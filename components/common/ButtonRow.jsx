@@ -3,11 +3,12 @@ import { spacing } from "../../constants/theme";
 import { useLook } from "../../contexts/look";
 import ActionButton from "./ActionButton";
 
-const NARROWEST = 120;
+const NARROWEST = { words: 120, withIcon: 168 };
 
 /** Equal buttons side by side, or one above the other when large text needs the room. */
 export default function ButtonRow({ first, second, style }) {
-  const share = { flexGrow: 1, flexBasis: NARROWEST * useLook().textScale };
+  const narrowest = NARROWEST[first.icon ? "withIcon" : "words"] * useLook().textScale;
+  const share = { flexGrow: 1, flexShrink: 1, flexBasis: narrowest };
   return (
     <View style={[styles.row, style]}>
       <ActionButton style={share} {...first} />
