@@ -13,7 +13,7 @@ let storedMonths = null;
 
 export const changes = new EventTarget();
 
-export const timeOf = (asset) => asset.creationTime ?? asset.modificationTime;
+const timeOf = (asset) => asset.creationTime ?? asset.modificationTime;
 
 const monthAt = (time) => new Date(time).toISOString().slice(0, 7);
 
