@@ -8,6 +8,8 @@ import { LookContext } from "./look";
 const TABLET_SIDE = 600;
 const SHORT_HEIGHT = 700;
 const NARROW_WIDTH = 360;
+// Below this, large text leaves no room for anything beside it.
+const CRAMPED_WIDTH = 240;
 
 const paperTheme = {
   ...MD3LightTheme,
@@ -42,6 +44,7 @@ export default function LookProvider({ device, language, children }) {
       isTablet: Math.min(width, height) >= TABLET_SIDE,
       isShort: height < SHORT_HEIGHT,
       isNarrow: width < NARROW_WIDTH,
+      isCramped: width / textScale <= CRAMPED_WIDTH,
       textScale,
       isMotionReduced
     }),

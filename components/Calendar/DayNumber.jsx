@@ -1,5 +1,4 @@
 import { StyleSheet, View } from "react-native";
-
 import { dayNumber } from "../../utils/days";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";

@@ -5,13 +5,12 @@ import Tappable from "../common/Tappable";
 import Thumbnail from "./Thumbnail";
 
 const PICTURE = { phone: 120, tablet: 180 };
-const ROOM_FOR_A_ROW = 240;
 
 /** A picture with words beside it, or below it where large text needs the whole width. */
 export default function PictureCard({ item, children, ...rest }) {
-  const { width, isTablet, textScale } = useLook();
+  const { isTablet, isCramped } = useLook();
   const side = PICTURE[isTablet ? "tablet" : "phone"];
-  const isRow = width / textScale > ROOM_FOR_A_ROW;
+  const isRow = !isCramped;
   const picture = isRow ? { width: side, minHeight: side } : { width: "100%", aspectRatio: 4 / 3 };
 
   return (

@@ -5,13 +5,9 @@ import AppText from "../common/AppText";
 import Icon from "../common/Icon";
 import Tappable from "../common/Tappable";
 
-const ROOM_FOR_ICON = 240;
-
 /** `children` stand at the end of the row, in place of the chevron. */
 export default function Row({ icon, text, detail, label = text, children, ...rest }) {
-  const { width, textScale } = useLook();
-  // Large text on a small phone needs the whole width, so a switch goes below its words.
-  const isCramped = width / textScale <= ROOM_FOR_ICON;
+  const { isCramped } = useLook();
   return (
     <Tappable
       label={label}
