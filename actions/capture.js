@@ -21,12 +21,12 @@ export function createCapture(app) {
   }
 
   /** The app's copy is dropped only once the library's reads back. */
-  async function handToLibrary(item) {
+  async function handToLibrary(item, { isRetry = false } = {}) {
     let assetId = item.deviceAssetId;
     if (!assetId) {
+      const saved = isRetry ? await alreadySaved(item) : null;
       assetId =
-        (await alreadySaved(item))?.id ??
-        (await device.library.save(device.files.uriOf(item.localUri), item.kind));
+        saved?.id ?? (await device.library.save(device.files.uriOf(item.localUri), item.kind));
       await database.write((sql) => updateItem(sql, item.id, { deviceAssetId: assetId }));
     }
     const asset = actions.phone.canReadLibrary() && (await device.library.find(assetId));
@@ -42,7 +42,7 @@ export function createCapture(app) {
   /** Each scan starts with this, so a capture that failed here is tried again. */
   async function handOverWaiting() {
     for (const item of await itemsAwaitingLibrary(database.sql)) {
-      await handToLibrary(item).catch(ignore);
+      await handToLibrary(item, { isRetry: true }).catch(ignore);
     }
   }
 
