@@ -1,6 +1,5 @@
 import { linksBetween, undatedLinksNamed, updateLinks } from "../../database/assetLinks";
 import { insertItems } from "../../database/items";
-
 import { FINGERPRINT_FIELDS, fingerprintOf } from "../../utils/fingerprint";
 import { newItem } from "../../utils/items";
 import { chunksOf } from "../../utils/lists";

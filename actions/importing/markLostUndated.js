@@ -1,6 +1,6 @@
 import { undatedItemLinks, updateLinks } from "../../database/assetLinks";
 
-/** An undated asset belongs to no one window, so only a whole sweep can miss it. */
+/** An undated asset belongs to no one window, so only a whole sweep shows that it is gone. */
 export async function markLostUndated({ database, actions }, listedIds) {
   const lost = [];
   for (const link of await undatedItemLinks(database.sql)) {
