@@ -53,7 +53,7 @@ async function browsing(app, stop) {
   await stop("week");
   await chooseView("month");
   await tap(new RegExp(t("calendar.chooseMonth")));
-  await inDialog(app, stop, "month-jump");
+  await visitDialog(app, stop, "month-jump");
 
   await tap(t("time.coming"));
   await app.byId("dot").first().waitFor();
@@ -86,9 +86,13 @@ async function browsing(app, stop) {
   await app.back();
 }
 
-async function inDialog(app, stop, name) {
-  await app.dialog.waitFor();
-  await stop(name);
+/** The content of `dialog` mounts at opacity 0. Its contrast ratios are valid only at opacity 1. */
+const waitForFadeIn = (dialog) =>
+  dialog.locator('[style*="opacity: 1"]').getByRole("heading").waitFor();
+
+async function visitDialog(app, onScreen, screenName) {
+  await waitForFadeIn(app.dialog);
+  await onScreen(screenName);
   await app.answer(app.t("common.cancel"));
   await app.dialog.waitFor({ state: "detached" });
 }
@@ -98,10 +102,10 @@ async function editing(app, stop) {
   await tap(t("time.today"));
   await app.items().first().click();
   await tap(t("remove.fromCalendar"));
-  await inDialog(app, stop, "item-remove");
+  await visitDialog(app, stop, "item-remove");
   await tap(t("item.copy"));
   await tap(starting(t("when.date")));
-  await inDialog(app, stop, "item-copy");
+  await visitDialog(app, stop, "item-copy");
   for (let step = 0; step < 3; step++) await tap(t("common.next"));
   await tap(t("voice.record"));
   await app.button(t("voice.stopRecording")).waitFor();
@@ -115,7 +119,7 @@ async function editing(app, stop) {
 
   await phone.setNextPick((await phone.listAssets()).slice(0, 4).map((asset) => asset.id));
   await tap(t("add.fromLibrary"));
-  await inDialog(app, stop, "add");
+  await visitDialog(app, stop, "add");
 
   for (const tool of ["reorder", "send", "remove"]) {
     await tap(t(`${tool}.short`));
@@ -133,7 +137,7 @@ async function settings(app, stop) {
   await app.control("heading", t("settings.title")).waitFor();
   await stop("settings");
   await tap(starting(t("settings.weekdayColors")));
-  await inDialog(app, stop, "settings-choice");
+  await visitDialog(app, stop, "settings-choice");
 
   // The locked part of the walk taps faster than a hand would.
   for (let step = 0; step < 2; step++)
@@ -146,7 +150,7 @@ async function settings(app, stop) {
   await phone.setNextDocument((await phone.sharedFiles())[0].url);
   await tap(t("backup.restore"));
   await app.button(t("transfer.accept")).waitFor();
-  await inDialog(app, stop, "restore");
+  await visitDialog(app, stop, "restore");
   await app.back();
 }
 
@@ -166,21 +170,14 @@ async function locking(app, stop) {
   await app.back();
 }
 
-/** Waits for pictures to load, and for fades to end. */
-const settled = (page) =>
-  page.waitForFunction(
-    () =>
-      [...document.images].every((image) => image.complete) &&
-      [...document.querySelectorAll("[role=dialog] [style*=opacity]")].every(({ style }) =>
-        ["0", "0.4", "0.5", "1"].includes(style.opacity)
-      )
-  );
+const waitForImages = (page) =>
+  page.waitForFunction(() => [...document.images].every((image) => image.complete));
 
 export async function tour(app, { language, textScale = 1 }, onStop) {
   async function stop(name) {
     await app.phone.configure({ textScale });
     await app.page.mouse.move(0, 0);
-    await settled(app.page);
+    await waitForImages(app.page);
     await onStop(name);
   }
 
